@@ -40,7 +40,8 @@ function typeOf(fields: Fields) {
 
 function olderLayoutFields(type: unknown, fields: Fields): Fields | undefined {
   if (type === 'pack' && !('deviceId' in fields)) return { deviceId: DEFAULT_DEVICE.id };
-  if (type === 'wavetable' && 'deviceId' in fields) return { legacyFormatDeviceId: fields.deviceId };
+  if (type === 'wavetable' && 'deviceId' in fields)
+    return { legacyFormatDeviceId: fields.deviceId };
   return undefined;
 }
 

@@ -1,0 +1,7 @@
+// Globals that Hermes has and React Native's types leave out.
+
+declare function btoa(binary: string): string;
+
+declare class TextEncoder {
+  encode(text: string): Uint8Array;
+}
