@@ -1,0 +1,57 @@
+import { liveFrames } from '../audio/liveFrames';
+import { framePeak, normalisingGain } from '../audio/table';
+import type { Sound } from '../model/schema';
+import { horizontal, trace, vertical, type Lane, type Size } from './trace';
+
+const MARGIN = 12;
+const MOST_SUM_POINTS = 640;
+/** Four to a cycle at the highest multiplier. */
+const MOST_OVERLAY_POINTS = 256;
+
+export interface WavePicture {
+  grid: string;
+  sum: string;
+  overlays: { layerId: string; layerIndex: number; path: string }[];
+  /** The top of each channel's lane, in points. */
+  laneTops: number[];
+  /** Of this frame as exported, 0…1. */
+  peak: number;
+}
+
+/** One frame and its layers, at the level of the export, in a lane per channel. */
+export function drawWave(
+  { design, format }: Sound,
+  frame: number,
+  tablePeak: number,
+  { width, height }: Size,
+): WavePicture {
+  const channels = liveFrames(design, format)(frame);
+  const peak = framePeak(channels);
+  const gain = normalisingGain(Math.max(peak, tablePeak));
+  const laneHeight = height / channels.length;
+  const lanes = channels.map((_, channel): Lane => ({
+    left: MARGIN,
+    width: width - 2 * MARGIN,
+    middle: (channel + 0.5) * laneHeight,
+    reach: gain * 0.42 * laneHeight,
+  }));
+  const traceLanes = (curves: Float64Array[], points: number) =>
+    curves.map((samples, channel) => trace(samples, lanes[channel], points)).join('');
+
+  const overlays = design.layers.flatMap((layer, layerIndex) => {
+    if (!layer.enabled) return [];
+    const alone = liveFrames({ ...design, layers: [layer] }, format)(frame);
+    return { layerId: layer.id, layerIndex, path: traceLanes(alone, MOST_OVERLAY_POINTS) };
+  });
+  const quarters = [1, 2, 3].map(quarter => MARGIN + (quarter * lanes[0].width) / 4);
+  return {
+    grid: [
+      ...quarters.map(x => vertical(x, MARGIN, height - MARGIN)),
+      ...lanes.map(({ middle }) => horizontal(middle, MARGIN, width - MARGIN)),
+    ].join(''),
+    sum: traceLanes(channels, Math.min(MOST_SUM_POINTS, 1.5 * width)),
+    overlays,
+    laneTops: lanes.map((_, channel) => channel * laneHeight),
+    peak: gain * peak,
+  };
+}
