@@ -10,6 +10,7 @@ const FLOOR_DB = -72;
 const LEVEL_MARKS = [0, -24, -48, -72];
 /** Room for the labels, in points. */
 const MARGIN = { left: 50, right: 14, top: 10, bottom: 22 };
+const FIRST_LABEL_ROOM = 44;
 
 export interface SpectrumPicture {
   bars: string;
@@ -40,7 +41,8 @@ export function drawSpectrum(
   const yOf = (level: number) =>
     bottom - (bottom - MARGIN.top) * clamp((level - FLOOR_DB) / (TOP_DB - FLOOR_DB), 0, 1);
   const loudest = Math.max(...levels);
-  const marked = [1, ...[2, 3, 4].map(quarter => Math.round((quarter * levels.length) / 4))];
+  const quarters = (slot * levels.length) / 4 > FIRST_LABEL_ROOM ? [1, 2, 3, 4] : [2, 4];
+  const marked = [1, ...quarters.map(quarter => Math.round((quarter * levels.length) / 4))];
 
   return {
     bars: levels

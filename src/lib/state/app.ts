@@ -3,6 +3,7 @@ import { createSyncEngine } from '../sync/engine';
 import { LEDGER_FILE, openLedger } from '../sync/ledger';
 import { createDeviceActions } from './deviceActions';
 import { createDeviceSwitch } from './deviceSwitch';
+import { createEditorView } from './editorView';
 import { createHistory } from './history';
 import { importPack } from './importPack';
 import { createLibrary } from './library';
@@ -52,6 +53,7 @@ export async function openApp(services: Services) {
     notices,
     player,
     deviceSwitch,
+    editorView: createEditorView(),
     packs,
     wavetables: createWavetableActions(library),
     devices: createDeviceActions(library),

@@ -1,5 +1,5 @@
 import type { BitDepth, Device, Layer, Modulation, SampleRate } from '../model/schema';
-import { percent } from './units';
+import { cycles, degrees, multiple, panPosition, percent } from './units';
 
 export const SHAPE_LABELS = {
   sine: 'Sine',
@@ -8,16 +8,29 @@ export const SHAPE_LABELS = {
   square: 'Square',
   noise: 'Noise',
 };
-export const TARGET_LABELS = {
+export const FIELD_LABELS = {
+  freqMult: 'Multiplier',
   gain: 'Gain',
   phase: 'Phase',
   pulseWidth: 'Pulse width',
   pan: 'Pan',
+  amount: 'Amount',
+  rate: 'Rate',
+};
+export const FIELD_UNITS = {
+  freqMult: multiple,
+  gain: percent,
+  phase: degrees,
+  pulseWidth: percent,
+  pan: panPosition,
+  amount: percent,
+  rate: cycles,
 };
 export const MODE_LABELS = { perStep: 'Per step', acrossTable: 'Across table' };
 export const CHANNEL_LABELS = { mono: 'Mono', stereo: 'Stereo', both: 'Both' };
 
 export const WAITING_FOR_DEVICE = 'Waiting for device';
+export const DEVICE_IS_MISSING = `${WAITING_FOR_DEVICE}: this pack’s custom device has not arrived from iCloud, so its format is unknown. Wait for sync, or switch the pack to another device.`;
 
 export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -26,7 +39,7 @@ export const depthLabel = (depth: BitDepth) => (depth === '32f' ? '32-bit float'
 export const rateLabel = (rate: SampleRate) => `${rate / 1000} kHz`;
 
 export function formatLabel(device: Device): string {
-  const channels = device.channelsAllowed === 'both' ? 'mono or stereo' : device.channelsAllowed;
+  const channels = device.channelsAllowed === 'both' ? 'mono/stereo' : device.channelsAllowed;
   const size = `${device.framesPerTable} × ${device.samplesPerFrame}`;
   return `${size} · ${depthLabel(device.bitDepth)} · ${channels}`;
 }
