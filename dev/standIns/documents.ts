@@ -1,0 +1,84 @@
+import { Zip, ZipPassThrough } from 'fflate';
+import type { Documents, IncomingFile } from '../../src/lib/services';
+import type { BlobFiles } from './exportFiles';
+
+const DOWNLOADS = '/downloads';
+/** Small enough that a slice's checksum never holds up the page. */
+const SLICE_BYTES = 2 ** 20;
+const LINK_LIFETIME_MS = 60_000;
+
+async function zipOf(folderName: string, files: [rest: string, content: Blob][]): Promise<Blob> {
+  const parts: Blob[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    parts.push(new Blob([chunk]));
+  });
+  for (const [rest, blob] of files) {
+    const entry = new ZipPassThrough(folderName + rest);
+    zip.add(entry);
+    for (let start = 0; start < blob.size; start += SLICE_BYTES) {
+      const end = start + SLICE_BYTES;
+      entry.push(await blob.slice(start, end).bytes(), end >= blob.size);
+    }
+  }
+  zip.end();
+  return new Blob(parts);
+}
+
+function download(name: string, blob: Blob) {
+  const href = URL.createObjectURL(new Blob([blob], { type: 'application/octet-stream' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), LINK_LIFETIME_MS);
+}
+
+const incoming = (file: File): IncomingFile => ({
+  name: file.name,
+  bytes: async () => file.size,
+  text: () => file.text(),
+  release: async () => {},
+});
+
+/** Saving and sharing both download, a folder as a ZIP. A file dropped on the page is opened. */
+export function browserDocuments(disk: BlobFiles): Documents {
+  async function downloadPath(path: string) {
+    const name = path.split('/').at(-1)!;
+    const files = disk.filesAt(path);
+    const [[rest, blob]] = files;
+    if (rest === '') download(name, blob);
+    else download(`${name}.zip`, await zipOf(name, files));
+    await disk.remove(path);
+  }
+
+  return {
+    pickFolder: async () => ({
+      path: DOWNLOADS,
+      async release() {
+        for (const name of await disk.list(DOWNLOADS)) await downloadPath(`${DOWNLOADS}/${name}`);
+      },
+    }),
+
+    async share(paths) {
+      for (const path of paths) await downloadPath(path);
+      return true;
+    },
+
+    pickFile: () =>
+      new Promise(resolve => {
+        const input = Object.assign(document.createElement('input'), { type: 'file' });
+        input.onchange = () => resolve(incoming(input.files![0]));
+        input.oncancel = () => resolve(null);
+        input.click();
+      }),
+
+    onOpen(listener) {
+      const watching = new AbortController();
+      const open = (event: DragEvent) => {
+        event.preventDefault();
+        for (const file of event.dataTransfer?.files ?? []) listener(incoming(file));
+      };
+      addEventListener('dragover', event => event.preventDefault(), watching);
+      addEventListener('drop', open, watching);
+      return () => watching.abort();
+    },
+  };
+}
