@@ -2,6 +2,5 @@
 
 declare function btoa(binary: string): string;
 
-declare class TextEncoder {
-  encode(text: string): Uint8Array;
-}
+// eslint-disable-next-line no-var -- only a var is a property of globalThis
+declare var TextEncoder: new () => { encode(text: string): Uint8Array };

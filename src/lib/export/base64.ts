@@ -14,3 +14,7 @@ export function toBase64(bytes: Uint8Array): Base64 {
   }
   return chunks.join('');
 }
+
+export function textToBase64(text: string): Base64 {
+  return toBase64(new globalThis.TextEncoder().encode(text));
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { newLayer, newModulation, type WavetableDraft } from '../model/create';
 import { builtInDevice, deviceFieldsSchema, newCustomDevice } from '../model/devices';
+import { MAX_LAYERS, MAX_MODULATIONS } from '../model/limits';
 import { hasNewerSchema, parseJsonObject } from '../model/recordFile';
 import {
   deviceSchema,
@@ -12,9 +13,8 @@ import {
   type Device,
   type Wavetable,
 } from '../model/schema';
-import { MAX_LAYERS, MAX_MODULATIONS } from '../model/limits';
 import type { IncomingFile } from '../services';
-import { toBase64 } from './base64';
+import { textToBase64 } from './base64';
 import type { FilePlan } from './deliver';
 import { freeNames } from './fileNames';
 
@@ -61,8 +61,7 @@ export function packFileText(name: string, device: Device, wavetables: Wavetable
 }
 
 export function planPackFile(name: string, device: Device, wavetables: Wavetable[]): FilePlan {
-  const content = async () =>
-    toBase64(new TextEncoder().encode(packFileText(name, device, wavetables)));
+  const content = async () => textToBase64(packFileText(name, device, wavetables));
   return taken => [{ path: freeNames([name], taken, '.plywave')[0], content }];
 }
 
