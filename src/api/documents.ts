@@ -9,7 +9,7 @@ import { Linking } from 'react-native';
 import fs from 'react-native-fs';
 import Share from 'react-native-share';
 import type { Documents, IncomingFile } from '../lib/services';
-import { removeIfPresent } from './files';
+import { readText, removeIfPresent } from './files';
 
 const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ''));
 
@@ -25,10 +25,13 @@ function incoming(path: string, isCopy: boolean): IncomingFile {
   return {
     name: path.slice(path.lastIndexOf('/') + 1),
     bytes: async () => (await fs.stat(path)).size,
-    text: () => fs.readFile(path),
+    text: () => readText(path),
     release: async () => (isCopy ? removeIfPresent(path) : undefined),
   };
 }
+
+/** Linking keeps giving the launch file, which must be imported only once. */
+let launchFileTaken = false;
 
 export const documents: Documents = {
   async pickFolder() {
@@ -57,7 +60,8 @@ export const documents: Documents = {
       const path = pathOf(uri);
       listener(incoming(path, path.includes(`${fs.DocumentDirectoryPath}/Inbox/`)));
     }
-    void Linking.getInitialURL().then(open);
+    if (!launchFileTaken) void Linking.getInitialURL().then(open);
+    launchFileTaken = true;
     const subscription = Linking.addEventListener('url', ({ url }) => open(url));
     return () => subscription.remove();
   },

@@ -9,7 +9,14 @@ export async function removeIfPresent(path: string) {
   if (await fs.exists(path)) await fs.unlink(path);
 }
 
-/** Atomic. Encoded here because the library's own encoder is plain JavaScript, and far slower. */
+// Text is converted by the engine's own functions, because the library's converters loop over each
+// character in JavaScript, and every record passes through them at launch.
+
+/** Rejects for bytes that are not UTF-8. */
+export const readText = async (path: string) =>
+  decodeURIComponent(escape(atob(await fs.readFile(path, 'base64'))));
+
+/** Atomic. */
 export const writeText = (path: string, text: string) =>
   fs.writeFile(path, textToBase64(text), 'base64');
 
@@ -17,7 +24,7 @@ export const recordFiles: RecordFiles = {
   async readAll() {
     await fs.mkdir(RECORDS);
     const names = await fs.readdir(RECORDS);
-    const read = (name: string) => fs.readFile(`${RECORDS}/${name}`).catch(() => null);
+    const read = (name: string) => readText(`${RECORDS}/${name}`).catch(() => null);
     return Promise.all(names.map(async name => ({ name, text: await read(name) })));
   },
   write: (name, text) => writeText(`${RECORDS}/${name}`, text),

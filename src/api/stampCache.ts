@@ -1,7 +1,7 @@
 import fs from 'react-native-fs';
 import { parseJsonObject } from '../lib/model/recordFile';
 import type { Stamp } from '../lib/model/schema';
-import { writeText } from './files';
+import { readText, writeText } from './files';
 
 const PATH = `${fs.CachesDirectoryPath}/cloud-stamps.json`;
 
@@ -12,8 +12,7 @@ type Known = [token: string, updatedAt: Stamp | null];
  * the file's token, across launches, so that a file is opened only when it has changed.
  */
 export async function openStampCache() {
-  const stamps = await fs
-    .readFile(PATH)
+  const stamps = await readText(PATH)
     .then(text => new Map<string, Known>(JSON.parse(text)))
     // The system may clear its caches at any time.
     .catch(() => new Map<string, Known>());

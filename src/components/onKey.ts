@@ -3,7 +3,7 @@ interface KeyEvent {
   preventDefault(): void;
 }
 
-/** View props that act on keys where a hardware keyboard reports them, as a browser does. */
+/** View props that act on keys in a browser. iOS sends views no key events. */
 export function onKey(handlers: Partial<Record<string, () => void>>): object {
   return {
     // In the capture phase, because a text field keeps its keys from bubbling.

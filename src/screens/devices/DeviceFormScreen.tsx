@@ -73,7 +73,7 @@ function Form({ source, duplicate }: { source: Device; duplicate: boolean }) {
         </ScrollBody>
       </Screen>
       {leaving && (
-        <View style={StyleSheet.absoluteFill}>
+        <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
           <Confirm
             title="Discard changes?"
             message="This device has changes that are not saved."
