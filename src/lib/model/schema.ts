@@ -17,8 +17,11 @@ const within = ({ min, max }: Range) => z.number().min(min).max(max);
 /** An id is also a file name, so it can never be a path. */
 const id = z.string().regex(/^[\w-]{1,100}$/);
 
-/** Read into one fixed-width UTC form, so that stamps compare as text. */
-const stamp = z.iso.datetime({ offset: true }).overwrite(text => new Date(text).toJSON() ?? text);
+/** Read into one fixed-width UTC form, so that stamps compare as text and have room to advance. */
+const stamp = z.iso
+  .datetime({ offset: true })
+  .overwrite(text => new Date(text).toJSON() ?? text)
+  .regex(/^[1-8]/);
 
 export const modulationSchema = z.object({
   id: z.string(),
