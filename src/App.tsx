@@ -11,7 +11,6 @@ import { useOpenedApp } from './hooks/useOpenedApp';
 import type { Services } from './lib/services';
 import { Navigator } from './screens/Navigator';
 import { SaveFailure } from './screens/SaveFailure';
-import { Toasts } from './screens/Toasts';
 
 function Content({ services }: { services: Services }) {
   const theme = useTheme();
@@ -21,7 +20,6 @@ function Content({ services }: { services: Services }) {
       <AppContext value={app}>
         <Navigator />
         <SaveFailure />
-        <Toasts />
       </AppContext>
     );
   }

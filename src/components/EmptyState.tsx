@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Icon } from './icons';
 import { Text } from './Text';
 import { makeStyles, space, useTheme } from './theme';
+
+const ICON_FROM_HEIGHT = 500;
 
 interface Props {
   icon: Icon;
@@ -14,11 +16,14 @@ interface Props {
 
 export function EmptyState({ icon: Glyph, title, message, children }: Props) {
   const styles = useStyles();
+  const { accent } = useTheme();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-      <View style={styles.disc}>
-        <Glyph size={30} color={useTheme().accent} />
-      </View>
+      {useWindowDimensions().height >= ICON_FROM_HEIGHT && (
+        <View style={styles.disc}>
+          <Glyph size={30} color={accent} />
+        </View>
+      )}
       <Text variant="title" style={styles.text}>
         {title}
       </Text>

@@ -1,10 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChevronLeft } from './icons';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { space, useTheme } from './theme';
+import { space, TARGET, useTheme } from './theme';
 import { useSize } from './useSize';
+
+const ROOM_FOR_BACK_LABEL = 220;
 
 interface Props {
   title?: string;
@@ -16,14 +18,15 @@ interface Props {
 export const Header = memo(function Header({ title, back, children }: Props) {
   const theme = useTheme();
   const [actions, onActionsLayout] = useSize();
+  const tight = useWindowDimensions().width - actions.width < ROOM_FOR_BACK_LABEL;
   return (
     <View style={styles.bar}>
-      <View style={[styles.side, styles.leading]}>
+      <View style={[styles.side, { minWidth: tight ? TARGET : 72 }]}>
         {back && (
           <Tappable label={`Back to ${back.to}`} onPress={back.onPress} style={styles.back}>
             <ChevronLeft size={24} color={theme.accent} style={styles.chevron} />
-            <Text chrome tone="accent" style={styles.shrinks}>
-              {back.to}
+            <Text chrome tone="accent" style={styles.backLabel}>
+              {!tight && back.to}
             </Text>
           </Tappable>
         )}
@@ -51,10 +54,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
   },
   side: { flexGrow: 1, flexShrink: 0, flexBasis: 0, flexDirection: 'row' },
-  leading: { minWidth: 72 },
   trailing: { justifyContent: 'flex-end' },
   actions: { flexDirection: 'row' },
   back: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  backLabel: { flexShrink: 1, maxWidth: 140 },
   chevron: { flexShrink: 0 },
   shrinks: { flexShrink: 1 },
 });

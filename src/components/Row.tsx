@@ -32,11 +32,16 @@ export function Row(props: Props) {
       {Glyph && <Glyph size={20} color={theme[tone ?? 'accent']} />}
       <View style={styles.texts}>
         <Text tone={tone}>{title}</Text>
-        {[subtitle, detail].filter(Boolean).map(line => (
-          <Text key={line} variant="caption" tone="dim">
-            {line}
+        {subtitle && (
+          <Text variant="caption" tone="dim">
+            {subtitle}
           </Text>
-        ))}
+        )}
+        {detail && (
+          <Text variant="caption" tone="dim" style={styles.detail}>
+            {detail}
+          </Text>
+        )}
       </View>
       {checked && <Check size={20} color={theme.accent} />}
       {ticked && <CircleCheck size={22} color={theme.accent} />}
@@ -45,7 +50,7 @@ export function Row(props: Props) {
     </>
   );
   return (
-    <View style={[styles.row, trailing !== undefined && styles.withTrailing]}>
+    <View style={styles.row}>
       {onPress ? (
         <Tappable
           label={subtitle ? `${title}, ${subtitle}` : title}
@@ -68,16 +73,17 @@ export function Row(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  withTrailing: { paddingRight: space.m },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.m },
   main: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
     minHeight: 48,
-    paddingHorizontal: space.l,
+    paddingLeft: space.l,
+    paddingRight: space.xs,
     paddingVertical: space.s,
   },
   texts: { flex: 1, gap: 2 },
+  detail: { lineHeight: 18, paddingVertical: space.xs },
 });

@@ -49,7 +49,10 @@ export function Sheet({ title, onClose, holdsWork, focusesField, footer, childre
         tabIndex={-1}
         onAccessibilityEscape={onClose}
         {...onKey({ Escape: onClose })}
-        style={[centred ? styles.centre : styles.bottom, { paddingTop: insets.top + space.s }]}
+        style={[
+          centred ? styles.centre : styles.bottom,
+          { paddingTop: insets.top + (centred ? space.s : space.xl) },
+        ]}
       >
         <Pressable
           accessible={false}
@@ -70,10 +73,13 @@ export function Sheet({ title, onClose, holdsWork, focusesField, footer, childre
             </Text>
             <IconButton label="Close" icon={X} tone="dim" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, footer !== undefined && styles.aboveFooter]}
+          >
             {children}
           </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </View>
     </KeyboardAvoidingView>
@@ -96,6 +102,8 @@ const useStyles = makeStyles(theme => ({
   },
   floating: { width: 480, maxHeight: 760, borderRadius: radius.xl, borderWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: 20 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.s },
   content: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.l },
+  aboveFooter: { paddingBottom: space.s },
+  footer: { paddingTop: space.s },
 }));

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { TapsIgnored } from './Tappable';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 
@@ -64,14 +65,15 @@ export function SwipeRow({ itemId, onRename, onDelete, children }: Props) {
         </View>
       )}
     >
-      <View style={[styles.face, swiped && styles.untouchable]}>{children}</View>
+      <View style={styles.face}>
+        <TapsIgnored value={swiped}>{children}</TapsIgnored>
+      </View>
     </Swipeable>
   );
 }
 
 const useStyles = makeStyles(theme => ({
   face: { backgroundColor: theme.card },
-  untouchable: { pointerEvents: 'none' },
   actions: { flexDirection: 'row', width: 2 * ACTION_WIDTH },
   action: { width: ACTION_WIDTH, height: '100%', alignItems: 'center', justifyContent: 'center' },
   Rename: { backgroundColor: theme.track },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -19,6 +19,9 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   children?: ReactNode;
 }
 
+/** True inside a swiped row, where a browser ends the swipe with a click. */
+export const TapsIgnored = createContext(false);
+
 const DOUBLE_TAP_MS = 350;
 const DOUBLE_TAP_POINTS = 20;
 
@@ -30,19 +33,22 @@ function isSecondTap(event: GestureResponderEvent | undefined, once?: boolean): 
   // A press from the keyboard has no position, and is never a double tap.
   const { pageX: x = NaN, pageY: y = NaN } = event?.nativeEvent ?? {};
   lastGuardedTap = once ? { time: Date.now(), x, y } : null;
-  if (!once || !last || Date.now() - last.time > DOUBLE_TAP_MS) return false;
+  // On a device, the screen transition takes the second tap. A browser has none, but counts clicks.
+  const repeatsClick = event !== undefined && 'detail' in event && event.detail === 2;
+  if (!(once || repeatsClick) || !last || Date.now() - last.time > DOUBLE_TAP_MS) return false;
   return Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP_POINTS;
 }
 
 /** The base of all that is tapped: labelled, thumb-sized, and visibly pressed. */
 export function Tappable({ label, onPress, once, disabled, style, ...rest }: TappableProps) {
+  const ignored = use(TapsIgnored);
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
       onPress={event => {
-        if (!isSecondTap(event, once)) onPress?.();
+        if (!ignored && !isSecondTap(event, once)) onPress?.();
       }}
       style={({ pressed }) => [
         styles.target,

@@ -47,6 +47,7 @@ const useStyles = makeStyles(theme => ({
     borderColor: theme.line,
     borderRadius: radius.m + 2,
     backgroundColor: theme.card,
+    outlineColor: theme.curve,
     color: theme.text,
     fontSize: 16,
   },

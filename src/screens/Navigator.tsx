@@ -22,6 +22,7 @@ import { RecentlyDeletedScreen } from './settings/RecentlyDeletedScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { UnreadableFilesSheet } from './settings/UnreadableFilesSheet';
 import { SyncSheet } from './sync/SyncSheet';
+import { Toasts } from './Toasts';
 import { ChoosePackSheet } from './wavetables/ChoosePackSheet';
 import { NewWavetableSheet } from './wavetables/NewWavetableSheet';
 import { VariationsScreen } from './wavetables/VariationsScreen';
@@ -54,6 +55,13 @@ export function Navigator() {
           // Going back from anywhere but the edge would take drags away from the sliders.
           fullScreenGestureEnabled: false,
         }}
+        layout={({ children, state, descriptors }) => (
+          <>
+            {children}
+            {/* A toast would cover a sheet's field or buttons. */}
+            {!descriptors[state.routes[state.index].key].options.presentation && <Toasts />}
+          </>
+        )}
         screenLayout={({ children }) => <FocusFence>{children}</FocusFence>}
       >
         <Stack.Screen name="Packs" component={PackListScreen} />

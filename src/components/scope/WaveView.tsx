@@ -17,8 +17,8 @@ interface Props extends Sound {
 export const WaveView = memo(function WaveView({ step, tablePeak, layerId, ...sound }: Props) {
   const theme = useTheme();
   const [size, onLayout] = useSize();
-  const { grid, sum, overlays, laneTops, peak } = drawWave(sound, step, tablePeak, size);
-  const stereo = laneTops.length === 2;
+  const { grid, sum, overlays, lanes, peak } = drawWave(sound, step, tablePeak, size);
+  const stereo = lanes.length === 2;
   const layers = overlays.map(({ layerIndex }) => layerTitle(sound.design.layers[layerIndex]));
   const summary = [
     `Waveform of step ${step + 1} of ${sound.format.framesPerTable}`,
@@ -40,8 +40,8 @@ export const WaveView = memo(function WaveView({ step, tablePeak, layerId, ...so
       ))}
       <Stroke testID="summed-curve" path={sum} color={theme.curve} width={2.5} />
       {stereo &&
-        laneTops.map((top, channel) => (
-          <AxisLabel key={channel} text={'LR'[channel]} x={10} y={top + 16} anchor="start" />
+        lanes.map(({ middle }, channel) => (
+          <AxisLabel key={channel} text={'LR'[channel]} x={11} y={middle + 3} anchor="middle" />
         ))}
     </Scope>
   );

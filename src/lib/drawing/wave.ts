@@ -4,6 +4,8 @@ import type { Sound } from '../model/schema';
 import { horizontal, trace, vertical, type Lane, type Size } from './trace';
 
 const MARGIN = 12;
+/** Leaves room for the L and R labels. */
+const STEREO_MARGIN = 22;
 const MOST_SUM_POINTS = 640;
 /** Four to a cycle at the highest multiplier. */
 const MOST_OVERLAY_POINTS = 256;
@@ -12,8 +14,7 @@ export interface WavePicture {
   grid: string;
   sum: string;
   overlays: { layerId: string; layerIndex: number; path: string }[];
-  /** The top of each channel's lane, in points. */
-  laneTops: number[];
+  lanes: Lane[];
   /** Of this frame as exported, 0…1. */
   peak: number;
 }
@@ -29,9 +30,10 @@ export function drawWave(
   const peak = framePeak(channels);
   const gain = normalisingGain(Math.max(peak, tablePeak));
   const laneHeight = height / channels.length;
+  const left = channels.length === 2 ? STEREO_MARGIN : MARGIN;
   const lanes = channels.map((_, channel): Lane => ({
-    left: MARGIN,
-    width: width - 2 * MARGIN,
+    left,
+    width: width - left - MARGIN,
     middle: (channel + 0.5) * laneHeight,
     reach: gain * 0.42 * laneHeight,
   }));
@@ -43,15 +45,15 @@ export function drawWave(
     const alone = liveFrames({ ...design, layers: [layer] }, format)(frame);
     return { layerId: layer.id, layerIndex, path: traceLanes(alone, MOST_OVERLAY_POINTS) };
   });
-  const quarters = [1, 2, 3].map(quarter => MARGIN + (quarter * lanes[0].width) / 4);
+  const quarters = [1, 2, 3].map(quarter => left + (quarter * lanes[0].width) / 4);
   return {
     grid: [
       ...quarters.map(x => vertical(x, MARGIN, height - MARGIN)),
-      ...lanes.map(({ middle }) => horizontal(middle, MARGIN, width - MARGIN)),
+      ...lanes.map(({ middle }) => horizontal(middle, left, width - MARGIN)),
     ].join(''),
     sum: traceLanes(channels, Math.min(MOST_SUM_POINTS, 1.5 * width)),
     overlays,
-    laneTops: lanes.map((_, channel) => channel * laneHeight),
+    lanes,
     peak: gain * peak,
   };
 }

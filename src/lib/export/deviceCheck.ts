@@ -24,8 +24,8 @@ type Rules = Partial<DeviceRules>;
 function samplerPitch({ device, sampleRate }: ExportTarget): string {
   const frequency = sampleRate / device.samplesPerFrame;
   const { note, cents } = nearestNote(frequency);
-  const offset = `${cents > 0 ? '+' : '−'}${countOf(Math.abs(cents), 'cent')}`;
-  const name = cents === 0 ? noteName(note) : `${pitchClassOf(note)} ${offset}`;
+  const offset = `${cents > 0 ? '+' : '−'}${Math.abs(cents)} cents`;
+  const name = Math.abs(cents) <= 1 ? noteName(note) : `${pitchClassOf(note)} ${offset}`;
   return `${name} (${frequency.toFixed(1)} Hz)`;
 }
 

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { LibraryRecord } from '../model/schema';
 import type { Library } from './library';
-
-const UNDO_MS = 8000;
+import { UNDO_MS } from './notices';
 
 export interface UndoEntry {
   packId: string;

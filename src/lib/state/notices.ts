@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-const NOTICE_MS = 5000;
+const NOTICE_MS = 4000;
+export const UNDO_MS = 8000;
 
 export interface Notice {
   message: string;
@@ -24,7 +25,7 @@ export function createNotices() {
     dismiss,
     show(message: string, undo?: () => void) {
       clearTimeout(timer);
-      timer = setTimeout(dismiss, NOTICE_MS);
+      timer = setTimeout(dismiss, undo ? UNDO_MS : NOTICE_MS);
       store.setState({ notice: { message, undo } });
     },
   };

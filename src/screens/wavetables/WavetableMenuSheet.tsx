@@ -25,7 +25,7 @@ export function WavetableMenuSheet({ navigation, route }: ScreenProps<'Wavetable
   const choosePack = (action: 'copy' | 'move') =>
     whileOpen(() => navigation.replace('ChoosePack', { wavetableId, action }));
   const exportWav = whileOpen(() => navigation.replace('Export', { packId, wavetableId }));
-  const remove = closing(() => deleteWavetable(wavetableId, name));
+  const remove = closing(() => deleteWavetable(wavetableId));
 
   return (
     <Sheet title={name} onClose={close}>

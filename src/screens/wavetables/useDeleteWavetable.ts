@@ -3,7 +3,7 @@ import { useApp } from '../../hooks/useApp';
 /** Asks no question, since the toast and Recently Deleted both bring the wavetable back. */
 export function useDeleteWavetable() {
   const { wavetables, notices, restore } = useApp();
-  return (id: string, name: string) => {
-    if (wavetables.remove(id)) notices.show(`Deleted “${name}”`, () => restore(id));
+  return (id: string) => {
+    if (wavetables.remove(id)) notices.show('Wavetable deleted', () => restore(id));
   };
 }

@@ -24,7 +24,9 @@ export function DeviceHeader({ view: { pack, device } }: { view: PackView }) {
         <Text variant="caption" tone="dim">
           Device
         </Text>
-        <Text variant="strong">{name}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
         <Text variant="caption" tone="dim">
           {format}
         </Text>

@@ -7,12 +7,15 @@ import type { PackView } from '../../lib/state/catalog';
 import type { Selection } from '../routes';
 import { EditorActions } from './EditorActions';
 import { Inspector } from './Inspector';
+import { Keys } from './Keys';
 import { LevelHeader } from './LevelHeader';
 import { Stage } from './Stage';
 import type { Arrangement } from './useArrangement';
 
 /** The waveform's share of an upright screen's height. It gives way to a layer's sliders. */
 const SCOPE_SHARE = { wavetable: 0.25, layer: 0.15 };
+/** On a tall screen the waveform also takes whatever the controls do not need. */
+const CONTROLS_HEIGHT = 820;
 
 interface Props {
   selection: Selection & { wavetableId: string };
@@ -36,16 +39,16 @@ export function Editor({ selection, view, arrangement }: Props) {
   );
 
   if (arrangement === 'stacked') {
+    const share = SCOPE_SHARE[layerId ? 'layer' : 'wavetable'];
+    const scopeHeight = Math.max(height * share, height - CONTROLS_HEIGHT);
     return (
       <View style={styles.upright}>
         <LevelHeader selection={selection} packName={pack.name}>
           {actions}
         </LevelHeader>
         <View style={styles.stage}>
-          <Stage
-            {...{ selection, format }}
-            scopeHeight={height * SCOPE_SHARE[layerId ? 'layer' : 'wavetable']}
-          />
+          <Stage {...{ selection, format, scopeHeight }} />
+          <Keys />
         </View>
         {inspector}
       </View>
@@ -62,6 +65,7 @@ export function Editor({ selection, view, arrangement }: Props) {
       contentContainerStyle={[styles.stage, styles.tallStage]}
     >
       <Stage {...{ selection, format, wide }} />
+      {wide && <Keys wide />}
     </ScrollView>
   );
 
@@ -73,7 +77,12 @@ export function Editor({ selection, view, arrangement }: Props) {
         </LevelHeader>
         <View style={styles.columns}>
           {stage}
-          <View style={styles.sideInspector}>{inspector}</View>
+          <View style={styles.sideInspector}>
+            {inspector}
+            <View style={styles.stage}>
+              <Keys />
+            </View>
+          </View>
         </View>
       </View>
     );

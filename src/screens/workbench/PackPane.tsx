@@ -1,11 +1,11 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { AudioWaveform, Plus, Search, Share, X } from '../../components/icons';
+import { Plus, Search, Share, X } from '../../components/icons';
 import { Note } from '../../components/Note';
 import { Footer } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -21,9 +21,14 @@ import { WavetableRow } from './WavetableRow';
 
 const keyOf = ({ id }: Entry) => id;
 
+interface Props {
+  view: PackView;
+  selectedId?: string;
+  whenEmpty?: ReactElement;
+}
+
 /** Pack Detail: the pack's device and its wavetables. */
-export const PackPane = memo(function PackPane(props: { view: PackView; selectedId?: string }) {
-  const { view, selectedId } = props;
+export const PackPane = memo(function PackPane({ view, selectedId, whenEmpty }: Props) {
   const { pack, format, entries } = view;
   const packId = pack.id;
   const navigation = useNav();
@@ -49,11 +54,7 @@ export const PackPane = memo(function PackPane(props: { view: PackView; selected
   );
   const empty =
     entries.length === 0 ? (
-      <EmptyState
-        icon={AudioWaveform}
-        title="No wavetables yet"
-        message="Start with a sine, then stack and modulate layers on it."
-      />
+      whenEmpty
     ) : (
       <EmptyState icon={Search} title="No matches" message="Try fewer or other letters." />
     );

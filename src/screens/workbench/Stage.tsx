@@ -2,11 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { KeyboardMusic } from '../../components/icons';
-import { Keyboard } from '../../components/Keyboard';
 import { Segmented } from '../../components/Segmented';
 import { space } from '../../components/theme';
 import { useApp } from '../../hooks/useApp';
-import { usePlayer } from '../../hooks/usePlayer';
 import type { Format } from '../../lib/model/schema';
 import { VIEW_TABS } from '../../lib/state/editorView';
 import type { Selection } from '../routes';
@@ -17,21 +15,13 @@ import { Transport } from './Transport';
 interface Props {
   selection: Selection;
   format: Format;
-  /** Shows every view and the keyboard at once. */
+  /** Shows every view at once. */
   wide?: boolean;
   /** Without it, the picture takes whatever height is left. */
   scopeHeight?: number;
 }
 
-function Keys({ height }: { height: number }) {
-  const { player } = useApp();
-  const sounding = usePlayer(state => (state.mode === 'stopped' ? null : state.note));
-  return (
-    <Keyboard {...{ sounding, height }} onPress={player.pressKey} onRelease={player.releaseKey} />
-  );
-}
-
-/** What is seen and heard: the pictures, the step slider, the transport and the keyboard. */
+/** What is seen and heard: the pictures, the step slider and the transport. */
 export function Stage({ selection, format, wide, scopeHeight }: Props) {
   const { editorView } = useApp();
   const { tab, keyboardOpen } = useStore(editorView);
@@ -70,7 +60,6 @@ export function Stage({ selection, format, wide, scopeHeight }: Props) {
         </View>
       )}
       <Transport />
-      {(wide || keyboardOpen) && <Keys height={wide ? 104 : 88} />}
     </>
   );
 }

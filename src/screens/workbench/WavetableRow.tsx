@@ -63,7 +63,7 @@ export const WavetableRow = memo(function WavetableRow({
     <SwipeRow
       itemId={id}
       onRename={() => navigation.navigate('Rename', { id })}
-      onDelete={() => deleteWavetable(id, name)}
+      onDelete={() => deleteWavetable(id)}
     >
       <View style={[styles.row, selected && styles.selected]}>
         <Tappable

@@ -14,6 +14,14 @@ import { PackPane } from './PackPane';
 import { useArrangement } from './useArrangement';
 import { useSelect } from './useSelect';
 
+const NO_WAVETABLES = (
+  <EmptyState
+    icon={AudioWaveform}
+    title="No wavetables yet"
+    message="Start with a sine, then stack and modulate layers on it."
+  />
+);
+
 /** Pack Detail and the three editor screens: one at a time on a phone, side by side when wide. */
 export function WorkbenchScreen({ navigation, route }: ScreenProps<'Pack'>) {
   const styles = useStyles();
@@ -59,19 +67,18 @@ export function WorkbenchScreen({ navigation, route }: ScreenProps<'Pack'>) {
       <Deleted id={wavetableId} noun="wavetable" back={back} />
     ));
 
-  if (!wide) return <Screen spread={Boolean(editor)}>{editor || <PackPane view={view} />}</Screen>;
+  if (!wide)
+    return (
+      <Screen spread={Boolean(editor)}>
+        {editor || <PackPane view={view} whenEmpty={NO_WAVETABLES} />}
+      </Screen>
+    );
   return (
     <Screen spread>
       <View style={styles.sidebar}>
         <PackPane view={view} selectedId={wavetableId} />
       </View>
-      {editor || (
-        <EmptyState
-          icon={AudioWaveform}
-          title="Nothing to edit yet"
-          message="A new wavetable opens here, with its waveform, its layers and a keyboard."
-        />
-      )}
+      {editor || NO_WAVETABLES}
     </Screen>
   );
 }
