@@ -1,6 +1,6 @@
 'worklet';
 import type { Design, Format } from '../model/schema';
-import { createVoice } from './voice';
+import { createVoice, isSteady, type Voice } from './voice';
 
 /** Gives any frame before normalising, one array per channel, valid until the next call. */
 export type FrameRenderer = (frame: number) => Float64Array[];
@@ -29,18 +29,26 @@ export function createFrameRenderer(
   voiceFor?: typeof createVoice,
 ): FrameRenderer {
   const { stereo, removeDc } = design;
-  const voices = design.layers
-    .filter(layer => layer.enabled)
-    .map(layer => (voiceFor ?? createVoice)(layer, stereo, format));
   const left = new Float64Array(format.samplesPerFrame);
   const right = stereo ? new Float64Array(format.samplesPerFrame) : left;
   const channels = channelCount(design, format) === 2 ? [left, right] : [left];
   const folds = stereo && channels.length === 1;
 
+  // Steady layers are summed once, and every frame starts from that sum.
+  const moving: Voice[] = [];
+  for (const layer of design.layers) {
+    if (!layer.enabled) continue;
+    const voice = (voiceFor ?? createVoice)(layer, stereo, format);
+    if (isSteady(layer, stereo)) voice(0, left, right);
+    else moving.push(voice);
+  }
+  const steadyLeft = left.slice();
+  const steadyRight = right.slice();
+
   return frame => {
-    left.fill(0);
-    if (stereo) right.fill(0);
-    for (let i = 0; i < voices.length; i++) voices[i](frame, left, right);
+    left.set(steadyLeft);
+    if (stereo) right.set(steadyRight);
+    for (let i = 0; i < moving.length; i++) moving[i](frame, left, right);
     if (folds) foldIntoLeft(left, right);
     if (removeDc) channels.forEach(centre);
     return channels;

@@ -22,7 +22,6 @@ function fillShaped(out: Float64Array, wave: Float64Array, curve: Float64Array, 
     const gain = curve[n] + offset;
     out[n] = gain <= 0 ? 0 : gain >= 1 ? wave[n] : gain * wave[n];
   }
-  return out;
 }
 
 function addPanned(
@@ -80,6 +79,17 @@ function createPanner(pan: Parameter | null): Panner {
     addSwung(left, right, wave, level, pan.perFrame[frame], swing, angles);
 }
 
+/** Whether a layer is the same in every frame. */
+export function isSteady({ shape, modulations }: Layer, stereo: boolean): boolean {
+  const moves = modulations.some(
+    ({ mode, target }) =>
+      mode === 'acrossTable' &&
+      (target !== 'pan' || stereo) &&
+      (target !== 'pulseWidth' || shape === 'square'),
+  );
+  return !moves && shape !== 'noise';
+}
+
 /** Works out once all that a layer's frames have in common. */
 export function createVoice(layer: Layer, stereo: boolean, format: Format): Voice {
   const waveAt = createWaveSource(layer, format);
@@ -93,6 +103,11 @@ export function createVoice(layer: Layer, stereo: boolean, format: Format): Voic
     };
   }
   const shaped = new Float64Array(curve.length);
-  return (frame, left, right) =>
-    place(frame, left, right, fillShaped(shaped, waveAt(frame), curve, gain.perFrame[frame]), 1);
+  // The view asks for each frame twice: in the sum, and alone.
+  let shapedFrame = -1;
+  return (frame, left, right) => {
+    if (frame !== shapedFrame) fillShaped(shaped, waveAt(frame), curve, gain.perFrame[frame]);
+    shapedFrame = frame;
+    place(frame, left, right, shaped, 1);
+  };
 }

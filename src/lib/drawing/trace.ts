@@ -17,9 +17,10 @@ export interface Lane {
 
 /**
  * An SVG path through at most `points` of the values. Of each run of values it takes the extreme
- * further from the last point drawn, so that edges and narrow pulses survive.
+ * further from the last point drawn, so that edges and narrow pulses survive. A `stride` above 1
+ * skips values, which is quicker and can miss a pulse narrower than that.
  */
-export function trace(values: ArrayLike<number>, lane: Lane, points: number): string {
+export function trace(values: ArrayLike<number>, lane: Lane, points: number, stride = 1): string {
   const size = values.length;
   const count = Math.max(2, Math.min(size, Math.round(points)));
   const left = lane.left * UNITS_PER_POINT + 0.5;
@@ -33,7 +34,7 @@ export function trace(values: ArrayLike<number>, lane: Lane, points: number): st
     const end = (((point + 1) * size) / count) | 0;
     let low = values[n];
     let high = low;
-    while (++n < end) {
+    while ((n += stride) < end) {
       const value = values[n];
       if (value > high) high = value;
       else if (value < low) low = value;

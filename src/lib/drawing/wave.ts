@@ -9,6 +9,7 @@ const STEREO_MARGIN = 22;
 const MOST_SUM_POINTS = 640;
 /** Four to a cycle at the highest multiplier. */
 const MOST_OVERLAY_POINTS = 256;
+const MOST_OVERLAY_SAMPLES = 1024;
 
 export interface WavePicture {
   grid: string;
@@ -37,13 +38,18 @@ export function drawWave(
     middle: (channel + 0.5) * laneHeight,
     reach: gain * 0.42 * laneHeight,
   }));
-  const traceLanes = (curves: Float64Array[], points: number) =>
-    curves.map((samples, channel) => trace(samples, lanes[channel], points)).join('');
+  const traceLanes = (curves: Float64Array[], points: number, stride?: number) =>
+    curves.map((samples, channel) => trace(samples, lanes[channel], points, stride)).join('');
 
+  const overlayStride = Math.ceil(format.samplesPerFrame / MOST_OVERLAY_SAMPLES);
   const overlays = design.layers.flatMap((layer, layerIndex) => {
     if (!layer.enabled) return [];
     const alone = liveFrames({ ...design, layers: [layer] }, format)(frame);
-    return { layerId: layer.id, layerIndex, path: traceLanes(alone, MOST_OVERLAY_POINTS) };
+    return {
+      layerId: layer.id,
+      layerIndex,
+      path: traceLanes(alone, MOST_OVERLAY_POINTS, overlayStride),
+    };
   });
   const quarters = [1, 2, 3].map(quarter => left + (quarter * lanes[0].width) / 4);
   return {
