@@ -9,16 +9,21 @@ const LINK_LIFETIME_MS = 60_000;
 
 async function zipOf(folderName: string, files: [rest: string, content: Blob][]): Promise<Blob> {
   const parts: Blob[] = [];
+  // The archive refers to the files' own blobs, and so takes no room of its own.
+  const sources = new WeakMap<Uint8Array, Blob>();
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
-    parts.push(new Blob([chunk]));
+    parts.push(sources.get(chunk) ?? new Blob([chunk]));
   });
   for (const [rest, blob] of files) {
     const entry = new ZipPassThrough(folderName + rest);
     zip.add(entry);
     for (let start = 0; start < blob.size; start += SLICE_BYTES) {
       const end = start + SLICE_BYTES;
-      entry.push(await blob.slice(start, end).bytes(), end >= blob.size);
+      const slice = blob.slice(start, end);
+      const bytes = await slice.bytes();
+      sources.set(bytes, slice);
+      entry.push(bytes, end >= blob.size);
     }
   }
   zip.end();
