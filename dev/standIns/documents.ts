@@ -1,34 +1,9 @@
-import { Zip, ZipPassThrough } from 'fflate';
 import type { Documents, IncomingFile } from '../../src/lib/services';
+import { createZip } from './createZip';
 import type { BlobFiles } from './exportFiles';
 
 const DOWNLOADS = '/downloads';
-/** Small enough that a slice's checksum never holds up the page. */
-const SLICE_BYTES = 2 ** 20;
 const LINK_LIFETIME_MS = 60_000;
-
-async function zipOf(folderName: string, files: [rest: string, content: Blob][]): Promise<Blob> {
-  const parts: Blob[] = [];
-  // The archive refers to the files' own blobs, and so takes no room of its own.
-  const sources = new WeakMap<Uint8Array, Blob>();
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    parts.push(sources.get(chunk) ?? new Blob([chunk]));
-  });
-  for (const [rest, blob] of files) {
-    const entry = new ZipPassThrough(folderName + rest);
-    zip.add(entry);
-    for (let start = 0; start < blob.size; start += SLICE_BYTES) {
-      const end = start + SLICE_BYTES;
-      const slice = blob.slice(start, end);
-      const bytes = await slice.bytes();
-      sources.set(bytes, slice);
-      entry.push(bytes, end >= blob.size);
-    }
-  }
-  zip.end();
-  return new Blob(parts);
-}
 
 function download(name: string, blob: Blob) {
   const href = URL.createObjectURL(new Blob([blob], { type: 'application/octet-stream' }));
@@ -50,7 +25,7 @@ export function browserDocuments(disk: BlobFiles): Documents {
     const files = disk.filesAt(path);
     const [[rest, blob]] = files;
     if (rest === '') download(name, blob);
-    else download(`${name}.zip`, await zipOf(name, files));
+    else download(`${name}.zip`, await createZip(name, files));
     await disk.remove(path);
   }
 
