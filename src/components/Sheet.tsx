@@ -102,7 +102,7 @@ const useStyles = makeStyles(theme => ({
   },
   floating: { width: 480, maxHeight: 760, borderRadius: radius.xl, borderWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: 20 },
-  title: { flex: 1, paddingVertical: space.s },
+  title: { flex: 1, marginVertical: space.s },
   content: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.l },
   aboveFooter: { paddingBottom: space.s },
   footer: { paddingTop: space.s },

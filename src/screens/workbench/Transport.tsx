@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Play, Repeat, Square } from '../../components/icons';
@@ -12,8 +12,8 @@ import { RANGES } from '../../lib/model/limits';
 import { seconds } from '../../lib/text/units';
 import { MutedHint } from './MutedHint';
 
-/** Below this width the play buttons give up their icons to keep their words. */
-const ICONS_FROM_WIDTH = 340;
+/** Row width in points, at `fontScale` 1, that fits both the play buttons' icons and labels. */
+const MIN_WIDTH_FOR_ICONS = 340;
 
 export function Transport() {
   const theme = useTheme();
@@ -22,7 +22,8 @@ export function Transport() {
   const sweepSeconds = usePlayer(state => state.sweepSeconds);
   const [timeOpen, setTimeOpen] = useState(false);
   const [{ width }, onLayout] = useSize();
-  const tight = width > 0 && width < ICONS_FROM_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = width > 0 && width < MIN_WIDTH_FOR_ICONS * fontScale;
 
   return (
     <View style={styles.transport}>
@@ -30,14 +31,14 @@ export function Transport() {
         <Button
           kind={mode === 'step' ? 'secondary' : 'primary'}
           label="Play Sweep"
-          icon={tight ? undefined : Play}
+          icon={isCompact ? undefined : Play}
           onPress={player.playSweep}
           style={styles.play}
         />
         <Button
           kind={mode === 'step' ? 'primary' : 'secondary'}
           label="Play Step"
-          icon={tight ? undefined : Repeat}
+          icon={isCompact ? undefined : Repeat}
           onPress={player.playStep}
           style={styles.play}
         />

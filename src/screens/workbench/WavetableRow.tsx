@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
@@ -8,7 +8,7 @@ import { Thumbnail } from '../../components/scope/Thumbnail';
 import { SwipeRow } from '../../components/SwipeRow';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { makeStyles, space, useTheme } from '../../components/theme';
+import { CHROME_TEXT_SCALE, makeStyles, space, useTheme } from '../../components/theme';
 import { useApp } from '../../hooks/useApp';
 import { useCatalog, useWavetable } from '../../hooks/useCatalog';
 import { usePlayer } from '../../hooks/usePlayer';
@@ -40,6 +40,8 @@ export const WavetableRow = memo(function WavetableRow({
   const select = useSelect();
   const deleteWavetable = useDeleteWavetable();
   const wide = useArrangement() === 'wide';
+  const { fontScale } = useWindowDimensions();
+  const isBadgeInline = !wide && fontScale <= CHROME_TEXT_SCALE;
   const wavetable = useWavetable(id);
   const madeFor = useCatalog(catalog =>
     catalog.storedDevice(wavetable?.legacyFormatDeviceId ?? ''),
@@ -79,9 +81,9 @@ export const WavetableRow = memo(function WavetableRow({
         <Tappable
           label={`${name}, ${channels}${selected ? ', open' : ''}`}
           onPress={open}
-          style={[styles.main, !wide && styles.inline]}
+          style={[styles.main, isBadgeInline && styles.inline]}
         >
-          <Text numberOfLines={2} style={!wide && styles.name}>
+          <Text numberOfLines={2} style={isBadgeInline && styles.name}>
             {name}
           </Text>
           <View>
