@@ -25,7 +25,7 @@ export function framePeak(channels: Float64Array[]): number {
   return Math.max(peakOf(channels[0]), channels.length > 1 ? peakOf(channels[1]) : 0);
 }
 
-export function scale(samples: Float32Array, gain: number) {
+function applyGain(samples: Float32Array, gain: number) {
   for (let n = 0, size = samples.length; n < size; n++) samples[n] *= gain;
 }
 
@@ -61,6 +61,6 @@ export function renderTable(design: Design, format: Format): Float32Array[] {
     for (let c = 0; c < table.length; c++) table[c].set(channels[c], frame * samplesPerFrame);
   }
   const gain = normalisingGain(peak);
-  if (gain !== 1) table.forEach(channel => scale(channel, gain));
+  if (gain !== 1) table.forEach(channel => applyGain(channel, gain));
   return table;
 }

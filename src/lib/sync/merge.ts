@@ -39,7 +39,7 @@ function conflictCopy(winner: LibraryRecord, loser: LibraryRecord): Wavetable | 
 }
 
 /** The later version wins unchanged. An edit that it had never seen is kept as `copy`. */
-export function merge(held: LibraryRecord, incoming: LibraryRecord) {
+function mergeVersions(held: LibraryRecord, incoming: LibraryRecord) {
   const [winner, loser] = beats(incoming, held) ? [incoming, held] : [held, incoming];
   return { winner, copy: conflictCopy(winner, loser) };
 }
@@ -65,7 +65,9 @@ export function mergeAll(holdings: Holdings, incoming: LibraryRecord[]): Library
     const held = latest.get(version.id) ?? holdings.record(version.id);
     const grave = holdings.grave(version.id);
     const rival = held ?? (grave && { ...version, ...grave, deleted: true });
-    const { winner, copy } = rival ? merge(rival, version) : { winner: version, copy: undefined };
+    const { winner, copy } = rival
+      ? mergeVersions(rival, version)
+      : { winner: version, copy: undefined };
     if (copy) meet(copy);
     if (winner === held) return;
     latest.set(winner.id, winner);
