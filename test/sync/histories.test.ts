@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { seededRandom } from '../../dev/seeds/randomDesign';
-import { markOf, simulation } from './simulation';
+import { simulation } from './simulation';
 import { conditionOf } from './twoDevices';
 
 jest.useFakeTimers();
@@ -21,26 +21,25 @@ function forHistories(numRuns, check) {
   return fc.assert(property, { seed: 2027, numRuns });
 }
 
-const liveRecords = ({ catalog }) =>
+const getLiveRecords = ({ catalog }) =>
   Object.fromEntries(
     catalog.all().flatMap(record => (record.deleted ? [] : [[record.id, record]])),
   );
 
-const reachable = ({ catalog }) =>
+const listReachableWavetables = ({ catalog }) =>
   catalog.packs().flatMap(({ pack }) => catalog.wavetablesIn(pack.id));
 
-async function expectNothingLost({ installs, owed, latest, reconnect }) {
+async function expectNothingLost({ installs, editTracker, reconnect }) {
   await reconnect(...installs);
   expect(installs.map(conditionOf)).toEqual(['synced', 'synced', 'synced']);
   const [first, ...others] = await Promise.all(installs.map(install => install.launch()));
 
   for (const other of others) {
-    expect(liveRecords(other)).toEqual(liveRecords(first));
+    expect(getLiveRecords(other)).toEqual(getLiveRecords(first));
     expect(other.catalog.packs()).toEqual(first.catalog.packs());
   }
-  const found = new Set(reachable(first).map(markOf));
-  expect([...owed].filter(mark => !found.has(mark))).toEqual([]);
-  expect(Object.keys(liveRecords(first)).filter(id => latest.get(id)?.deleted)).toEqual([]);
+  expect(editTracker.findLostEdits(listReachableWavetables(first))).toEqual([]);
+  expect(editTracker.findResurrectedIds(Object.keys(getLiveRecords(first)))).toEqual([]);
 }
 
 test('three devices converge, lose no edit and keep nothing resurrected', () =>

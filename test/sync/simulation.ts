@@ -3,9 +3,7 @@ import { listTrash } from '../../src/lib/state/trash';
 import { memoryCloud } from '../standIns/memoryCloud';
 import { layer, setFirstLayer } from '../support/designs';
 import { DAY, launch, syncAll } from '../support/install';
-
-/** Each edit leaves a number of its own in the wavetable, by which it can be found again. */
-export const markOf = wavetable => wavetable.layers[0].noiseSeed;
+import { createEditTracker } from './editTracker';
 
 /** Three real apps on one iCloud-like cloud, with a record of what their users did. */
 export async function simulation(seed) {
@@ -15,26 +13,15 @@ export async function simulation(seed) {
   const time = { now: Date.UTC(2027, 0) };
   const installs = await Promise.all([0, 1, 2].map(() => launch({ cloud, time })));
 
-  let marks = 0;
-  /** Marks that no user has seen and then replaced or deleted. */
-  const owed = new Set();
-  /** For each record that a user changed, the version with the latest stamp. */
-  const latest = new Map();
-
-  function witness({ id, before, after }) {
-    if (before?.type === 'wavetable') owed.delete(markOf(before));
-    if (after.type === 'wavetable' && !after.deleted) owed.add(markOf(after));
-    const rival = latest.get(id)?.updatedAt ?? '';
-    if (after.updatedAt > rival || (after.updatedAt === rival && after.deleted))
-      latest.set(id, after);
-  }
+  const editTracker = createEditTracker();
+  let editCount = 0;
 
   async function userActs({ app, catalog }) {
     const packId = pick(catalog.packs())?.pack.id;
     const id = pick(catalog.packs().flatMap(view => view.entries))?.id;
     const device = pick(catalog.devices().slice(-3));
-    const draft = () => ({ name: 'Wave', layers: [layer({ noiseSeed: ++marks })] });
-    const edit = () => app.wavetables.edit(id, setFirstLayer({ noiseSeed: ++marks }));
+    const draft = () => ({ name: 'Wave', layers: [layer({ noiseSeed: ++editCount })] });
+    const edit = () => app.wavetables.edit(id, setFirstLayer({ noiseSeed: ++editCount }));
     const create = () => app.packs.create('Pack', device.id, [draft()]);
     const actions = [
       ...Array(8).fill(edit),
@@ -45,18 +32,20 @@ export async function simulation(seed) {
       () => app.wavetables.move(id, packId),
       () => app.history.travel('undo', id),
       () => app.packs.remove(packId),
-      () => app.packs.rename(packId, `Pack ${++marks}`),
+      () => app.packs.rename(packId, `Pack ${++editCount}`),
       () => app.restore(pick(listTrash(catalog))?.record.id),
       () =>
         app.deviceSwitch.switchTo(
           packId,
-          app.devices.duplicate(device, { ...device, name: `Synth ${++marks}` }),
+          app.devices.duplicate(device, { ...device, name: `Synth ${++editCount}` }),
         ),
       () => app.devices.remove(device.id, pick(catalog.devices().slice(-3)).id),
     ];
-    const stopWitnessing = app.library.onChange(changes => changes.forEach(witness));
+    const unsubscribe = app.library.onChange(changes =>
+      changes.forEach(editTracker.recordUserChange),
+    );
     (id ? pick(actions) : create)();
-    stopWitnessing();
+    unsubscribe();
     await app.saver.flush();
   }
 
@@ -86,8 +75,7 @@ export async function simulation(seed) {
 
   return {
     installs,
-    owed,
-    latest,
+    editTracker,
     random,
     anyInstall: () => pick(installs),
     userActs,
