@@ -18,6 +18,24 @@ test('slow clock: a later edit still wins, and merging stamps nothing', async ()
   expect(Date.parse(a.catalog.record(id).updatedAt)).toBe(before + 1);
 });
 
+test('slow clock: an edit of a recovered pack is stamped after its purged tombstone', async () => {
+  const { a, b, packId, time } = await twoDevices();
+  a.app.packs.remove(packId);
+  const tombstoneTime = Date.parse(a.catalog.record(packId).updatedAt);
+  await syncAll(a);
+  time.now += 30 * DAY;
+  await syncAll(a);
+  b.app.wavetables.add(packId, [{ name: 'Orphan' }]);
+  a.link.set({ hidden: id => id === packId });
+  await syncAll(b, a);
+  expect(shown(a)).toEqual({ Recovered: ['Orphan'] });
+
+  a.skew = -365 * DAY;
+  a.app.packs.remove(packId);
+
+  expect(Date.parse(a.catalog.record(packId).updatedAt)).toBe(tombstoneTime + 1);
+});
+
 test.each(['a', 'b'])('equal stamps: the same version wins when %s syncs first', async first => {
   const devices = await twoDevices();
   const { a, b, packId } = devices;

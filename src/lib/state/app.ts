@@ -26,7 +26,11 @@ export async function openApp(services: Services) {
   const stored = readStoredLibrary(files);
   const ledger = openLedger(recordFiles, files.find(({ name }) => name === LEDGER_FILE)?.text);
 
-  const library = createLibrary(stored.records, settings.store.getState().installId, services.now);
+  const library = createLibrary(stored.records, {
+    installId: settings.store.getState().installId,
+    now: services.now,
+    getPurgedStamp: id => ledger.graves.get(id)?.updatedAt,
+  });
   const history = createHistory(library);
   const saver = createSaver(library, recordFiles, stored);
   const sync = createSyncEngine(services.syncStore, { library, saver, settings, ledger });

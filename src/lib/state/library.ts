@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { recordSchema, type LibraryRecord } from '../model/schema';
-import { stamped } from '../model/stamps';
+import { recordSchema, type LibraryRecord, type Stamp } from '../model/schema';
+import { applyStamp, getNextStamp, NEVER } from '../model/stamps';
 import { Catalog } from './catalog';
 
 /** `upkeep` is a migration or a purge. Only `user` and `history` changes are stamped. */
@@ -20,14 +20,30 @@ export interface LibraryState {
   drag: number | null;
 }
 
+interface LibraryOptions {
+  installId: string;
+  now(): number;
+  /** Returns the `updatedAt` of the purged tombstone with this `id`, if there was one. */
+  getPurgedStamp(id: string): Stamp | undefined;
+}
+
 export type Library = ReturnType<typeof createLibrary>;
 
 /** The one path by which records change. Saving, sync and undo subscribe to it. */
-export function createLibrary(records: LibraryRecord[], installId: string, now: () => number) {
+export function createLibrary(
+  records: LibraryRecord[],
+  { installId, now, getPurgedStamp }: LibraryOptions,
+) {
   const catalog = new Catalog();
   records.forEach(record => catalog.put(record));
   const store = createStore<LibraryState>(() => ({ changes: [], drag: null }));
   let drags = 0;
+
+  function stampRecord(record: LibraryRecord) {
+    // A recovered pack can reuse a purged id, and its stamp must exceed that tombstone's too.
+    const previousStamps = [record.updatedAt, getPurgedStamp(record.id) ?? NEVER];
+    return applyStamp(record, getNextStamp(now(), previousStamps), installId);
+  }
 
   function put(incoming: LibraryRecord[], origin: Origin) {
     const changes = incoming.map(after => {
@@ -46,10 +62,7 @@ export function createLibrary(records: LibraryRecord[], installId: string, now: 
     /** Stamps and applies the user's edits. A record that could not be read back is refused. */
     commit(edited: LibraryRecord[], origin: 'user' | 'history' = 'user') {
       edited.forEach(record => recordSchema.parse(record));
-      put(
-        edited.map(record => stamped(record, now(), installId)),
-        origin,
-      );
+      put(edited.map(stampRecord), origin);
     },
 
     /** Applies versions from the cloud as they are. */
