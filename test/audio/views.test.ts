@@ -5,6 +5,7 @@ import { renderTable } from '../../src/lib/audio/table';
 import { parameterCourse } from '../../src/lib/drawing/parameterPlot';
 import { drawSpectrum } from '../../src/lib/drawing/spectrum';
 import { trace } from '../../src/lib/drawing/trace';
+import { drawWave } from '../../src/lib/drawing/wave';
 import { fitRange } from '../../src/lib/model/edits';
 import { design, format, layer } from '../support/designs';
 import { amplitudeAt, largestDifference } from '../support/measure';
@@ -35,6 +36,29 @@ test('a one-sample spike survives being drawn with few points', () => {
   const path = trace(samples, { left: 0, width: 100, middle: 50, reach: 40 }, 50);
   const heights = path.match(/\d+/g).filter((_, index) => index % 2);
   expect(new Set(heights)).toEqual(new Set(['200', '40']));
+});
+
+describe('a layer overlay', () => {
+  const pulseLayer = layer({ shape: 'square', pulseWidth: 0.2, gain: 0.5 }, { target: 'gain' });
+  const tableFormat = format(64, 256);
+  const drawOverlays = (wavetable, frameIndex) =>
+    drawWave({ design: wavetable, format: tableFormat }, frameIndex, 1, { width: 300, height: 200 })
+      .overlays;
+
+  test.each([
+    ['the layer', { layers: [{ ...pulseLayer, freqMult: 2 }] }, 30],
+    ['stereo', { stereo: true }, 30],
+    ['removeDc', { removeDc: true }, 30],
+    ['the frame index', {}, 40],
+  ])('is not served from the cache after a change to %s', (_name, changedFields, frameIndex) => {
+    const original = design([pulseLayer]);
+    const edited = { ...original, ...changedFields };
+    const expected = drawOverlays(structuredClone(edited), frameIndex);
+
+    drawOverlays(original, 30);
+
+    expect(drawOverlays(edited, frameIndex)).toEqual(expected);
+  });
 });
 
 describe('Fit range', () => {

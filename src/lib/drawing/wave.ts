@@ -1,6 +1,8 @@
 import { liveFrames } from '../audio/liveFrames';
 import { framePeak, normalisingGain } from '../audio/table';
-import type { Sound } from '../model/schema';
+import { MAX_LAYERS } from '../model/limits';
+import type { Format, Layer, Sound } from '../model/schema';
+import { recent } from '../recent';
 import { horizontal, trace, vertical, type Lane, type Size } from './trace';
 
 const MARGIN = 12;
@@ -19,6 +21,16 @@ export interface WavePicture {
   /** Of this frame as exported, 0…1. */
   peak: number;
 }
+
+/** One entry per layer, plus the edited layer's previous version. */
+const OVERLAY_CACHE_SIZE = MAX_LAYERS + 1;
+
+/** Memoized, so that an edit re-renders only the changed layer's overlay. */
+const renderLayerFrame = recent(
+  OVERLAY_CACHE_SIZE,
+  (layer: Layer, stereo: boolean, removeDc: boolean, format: Format, frameIndex: number) =>
+    liveFrames({ stereo, removeDc, layers: [layer] }, format)(frameIndex),
+);
 
 /** One frame and its layers, at the level of the export, in a lane per channel. */
 export function drawWave(
@@ -44,11 +56,11 @@ export function drawWave(
   const overlayStride = Math.ceil(format.samplesPerFrame / MOST_OVERLAY_SAMPLES);
   const overlays = design.layers.flatMap((layer, layerIndex) => {
     if (!layer.enabled) return [];
-    const alone = liveFrames({ ...design, layers: [layer] }, format)(frame);
+    const layerChannels = renderLayerFrame(layer, design.stereo, design.removeDc, format, frame);
     return {
       layerId: layer.id,
       layerIndex,
-      path: traceLanes(alone, MOST_OVERLAY_POINTS, overlayStride),
+      path: traceLanes(layerChannels, MOST_OVERLAY_POINTS, overlayStride),
     };
   });
   const quarters = [1, 2, 3].map(quarter => left + (quarter * lanes[0].width) / 4);
