@@ -1,4 +1,5 @@
 import { Zip, ZipPassThrough } from 'fflate';
+import { runInBackgroundTask } from './runInBackgroundTask';
 
 /**
  * Builds an uncompressed archive that references each `content` Blob without copying it. A copy or
@@ -20,7 +21,7 @@ export async function createZip(
     // fflate needs the bytes only to compute the entry's CRC-32 and size.
     for await (const chunk of content.stream()) {
       contentChunks.add(chunk);
-      entry.push(chunk);
+      await runInBackgroundTask(() => entry.push(chunk));
     }
     archiveParts.push(content);
     entry.push(new Uint8Array(0), true);

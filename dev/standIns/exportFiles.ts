@@ -1,4 +1,5 @@
 import type { ExportFiles } from '../../src/lib/services';
+import { runInBackgroundTask } from './runInBackgroundTask';
 
 export interface BlobFiles extends ExportFiles {
   /** The file at `path`, or all below it, each with the rest of its path. */
@@ -24,8 +25,10 @@ export function blobFiles(): BlobFiles {
     list: async folder => [...new Set(filesAt(folder).map(([rest]) => rest.split('/')[1]))],
     // A folder exists through the paths of its files.
     makeFolder: async () => {},
-    write: async (path, content) =>
-      void blobs.set(path, new Blob([Uint8Array.fromBase64(content)])),
+    async write(path, content) {
+      const bytes = await runInBackgroundTask(() => Uint8Array.fromBase64(content));
+      blobs.set(path, await runInBackgroundTask(() => new Blob([bytes])));
+    },
     async move(from, to) {
       if (filesAt(to).length > 0) throw new Error(`${to} exists`);
       filesAt(from).forEach(([rest, blob]) => blobs.set(to + rest, blob));
