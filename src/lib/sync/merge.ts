@@ -39,8 +39,8 @@ function conflictCopy(winner: LibraryRecord, loser: LibraryRecord): Wavetable | 
 }
 
 /** The later version wins unchanged. An edit that it had never seen is kept as `copy`. */
-function mergeVersions(held: LibraryRecord, incoming: LibraryRecord) {
-  const [winner, loser] = beats(incoming, held) ? [incoming, held] : [held, incoming];
+function mergeVersions(local: LibraryRecord, incoming: LibraryRecord) {
+  const [winner, loser] = beats(incoming, local) ? [incoming, local] : [local, incoming];
   return { winner, copy: conflictCopy(winner, loser) };
 }
 
@@ -56,24 +56,24 @@ export interface Holdings {
   grave(id: string): Grave | undefined;
 }
 
-/** The records to store after meeting `incoming`. A copy comes before what displaces its source. */
+/** The records to store after merging `incoming`. A conflict copy precedes the winner. */
 export function mergeAll(holdings: Holdings, incoming: LibraryRecord[]): LibraryRecord[] {
   const stored: LibraryRecord[] = [];
   const latest = new Map<string, LibraryRecord>();
 
-  function meet(version: LibraryRecord) {
-    const held = latest.get(version.id) ?? holdings.record(version.id);
+  function mergeIncoming(version: LibraryRecord) {
+    const local = latest.get(version.id) ?? holdings.record(version.id);
     const grave = holdings.grave(version.id);
-    const rival = held ?? (grave && { ...version, ...grave, deleted: true });
-    const { winner, copy } = rival
-      ? mergeVersions(rival, version)
+    const existing = local ?? (grave && { ...version, ...grave, deleted: true });
+    const { winner, copy } = existing
+      ? mergeVersions(existing, version)
       : { winner: version, copy: undefined };
-    if (copy) meet(copy);
-    if (winner === held) return;
+    if (copy) mergeIncoming(copy);
+    if (winner === local) return;
     latest.set(winner.id, winner);
     stored.push(winner);
   }
 
-  incoming.forEach(meet);
+  incoming.forEach(mergeIncoming);
   return stored;
 }
