@@ -55,9 +55,11 @@ describe('a layer overlay', () => {
     const edited = { ...original, ...changedFields };
     const expected = drawOverlays(structuredClone(edited), frameIndex);
 
-    drawOverlays(original, 30);
+    const cached = drawOverlays(original, 30);
+    const actual = drawOverlays(edited, frameIndex);
 
-    expect(drawOverlays(edited, frameIndex)).toEqual(expected);
+    expect(actual).not.toEqual(cached);
+    expect(actual).toEqual(expected);
   });
 });
 
